@@ -1,0 +1,2 @@
+// Tests create databases, start processes and encode large images.
+jest.setTimeout(60_000);

@@ -1,0 +1,22 @@
+// Jest loads CommonJS, so these ES modules are compiled with the source.
+const esModulePackages = [
+  'fast-check',
+  'marked',
+  'node-pg-migrate',
+  'pure-rand',
+];
+
+module.exports = {
+  displayName: 'server',
+  rootDir: '..',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/server/__tests__/**/*.test.ts'],
+  globalSetup: '<rootDir>/server/__tests__/support/checkDatabase.ts',
+  setupFilesAfterEnv: ['<rootDir>/server/__tests__/support/setTimeout.ts'],
+  transform: {
+    '\\.[jt]s$': ['babel-jest', { plugins: ['transform-import-meta'] }],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${esModulePackages.join('|')})/)`,
+  ],
+};
