@@ -10,8 +10,12 @@ export const QUADRANT_COLORS = [
 ];
 
 /** An image with a color per quadrant, in which a rotation or a flip shows. */
-export function createQuadrantImage(width: number, height: number): Sharp {
-  return sharp(Buffer.from(QUADRANT_COLORS.flat()), {
+export function createQuadrantImage(
+  width: number,
+  height: number,
+  colors = QUADRANT_COLORS,
+): Sharp {
+  return sharp(Buffer.from(colors.flat()), {
     raw: { width: 2, height: 2, channels: 3 },
   }).resize(width, height, { fit: 'fill', kernel: 'nearest' });
 }

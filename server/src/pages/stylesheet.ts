@@ -41,7 +41,7 @@ img { display: block; width: 100%; height: auto; }
 article { padding: 24px; }
 footer, .hint { margin: 12px 0; color: var(--secondary); font-size: .875rem; text-align: center; }
 footer svg { width: 1.1em; vertical-align: middle; }
-.notice { margin-top: 18vh; text-align: center; }
+.notice { margin-top: 18vh; text-align: center; text-wrap: balance; }
 .notice svg { width: 32px; margin-bottom: 8px; padding: 16px; border-radius: 16px; background: #3b82f61f; color: var(--accent); }
 .notice p { margin: 0; color: var(--secondary); }
 .notice a { display: block; margin-top: 24px; padding: 12px; border-radius: 12px; background: #2563eb; color: #fff; font-weight: 600; text-decoration: none; }
