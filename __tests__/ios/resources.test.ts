@@ -160,3 +160,12 @@ describe.each(['en', 'ar'])('the %s localization', language => {
     ).toEqual(keys.sort());
   });
 });
+
+test('the keyboard reads the file that the app writes', () => {
+  const [fileName] = findCaptures(
+    readText('Shared/Sources/KeyboardCore/Snapshot.swift'),
+    /fileName = "(.*)"/g,
+  );
+
+  expect(readText('../src/native/keyboard.ts')).toContain(`'${fileName}'`);
+});
