@@ -1,6 +1,6 @@
 import { createJpeg } from '../../test/images';
 import { startDatabaseProxy } from './support/databaseProxy';
-import { spawnEntryPoint } from './support/entryPoint';
+import { spawnCommand } from './support/spawnCommand';
 import { startStreamedUpload } from './support/streamedUpload';
 import { PUBLIC_URL, setUpDatabase } from './support/testServer';
 import { waitUntil } from './support/waitUntil';
@@ -8,7 +8,7 @@ import { waitUntil } from './support/waitUntil';
 const database = setUpDatabase();
 
 function spawnServer(env = {}) {
-  return spawnEntryPoint('main.ts', {
+  return spawnCommand(['server/start.sh'], {
     DATABASE_URL: database.getUrl(),
     PUBLIC_URL,
     PORT: '0',

@@ -1,4 +1,4 @@
-import { spawnEntryPoint } from './support/entryPoint';
+import { spawnCommand } from './support/spawnCommand';
 import { setUpDatabase } from './support/testServer';
 
 const database = setUpDatabase();
@@ -10,7 +10,10 @@ beforeEach(async () => {
 
 function runRemovePhoto(...args) {
   const env = { DATABASE_URL: database.getUrl() };
-  return spawnEntryPoint('removePhoto.ts', env, args).result;
+  return spawnCommand(
+    ['npm', 'run', '--silent', 'remove-photo', '--', ...args],
+    env,
+  ).result;
 }
 
 test.each(['code', 'shortUrl'])('removes one photo by its %s', async field => {

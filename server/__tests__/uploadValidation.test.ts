@@ -1,18 +1,13 @@
 import * as fc from 'fast-check';
-import {
-  createJpeg,
-  createNoiseImage,
-  createQuadrantImage,
-} from '../../test/images';
+import { createNoiseImage, createQuadrantImage } from '../../test/images';
 import { createForm } from './support/client';
-import {
-  MULTIPART_HEADERS,
-  PART_HEADER,
-  startStreamedUpload,
-} from './support/streamedUpload';
+import { MULTIPART_HEADERS, PART_HEADER } from './support/multipart';
+import { startStreamedUpload } from './support/streamedUpload';
 import { setUpDatabase } from './support/testServer';
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
+const BASELINE_MARKER = Buffer.from([0xff, 0xc0]);
+const PROGRESSIVE_MARKER = Buffer.from([0xff, 0xc2]);
 
 const database = setUpDatabase();
 let server;
@@ -29,6 +24,14 @@ async function expectRefusal(response, status, message) {
     message: expect.stringContaining(message),
   });
   expect(await database.countRows('used_keys')).toBe(0);
+}
+
+function declareDimensions(source, frameMarker, width, height) {
+  const bytes = Buffer.from(source);
+  const frameOffset = bytes.indexOf(frameMarker);
+  bytes.writeUInt16BE(height, frameOffset + 5);
+  bytes.writeUInt16BE(width, frameOffset + 7);
+  return bytes;
 }
 
 function padJpeg(byteCount) {
@@ -117,23 +120,35 @@ describe('the file', () => {
     upload.abort();
   });
 
-  test('is accepted at exactly 50 megapixels', async () => {
-    const bytes = await createJpeg(10_000, 5_000);
+  test.each([false, true])(
+    'is accepted at exactly 50 megapixels (progressive: %s)',
+    async progressive => {
+      const bytes = await createQuadrantImage(10_000, 5_000)
+        .jpeg({ progressive, optimiseCoding: false })
+        .toBuffer();
 
-    expect((await server.postPhoto({ bytes })).status).toBe(201);
-  });
+      expect((await server.postPhoto({ bytes })).status).toBe(201);
+    },
+  );
 
   test.each([
     [10_000, 5_001],
     [65_000, 65_000],
   ])('is refused if its header declares %ix%i', async (width, height) => {
-    const frameOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
-    jpeg.writeUInt16BE(height, frameOffset + 5);
-    jpeg.writeUInt16BE(width, frameOffset + 7);
+    const bytes = declareDimensions(jpeg, BASELINE_MARKER, width, height);
 
-    const response = await server.postPhoto({ bytes: jpeg });
+    const response = await server.postPhoto({ bytes });
 
     await expectRefusal(response, 413, '50 megapixels');
+  });
+
+  test('is refused if its progressive decoding would take over 150 MB', async () => {
+    const fullChroma = await createQuadrantImage(16, 16)
+      .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+      .toBuffer();
+    const bytes = declareDimensions(fullChroma, PROGRESSIVE_MARKER, 6000, 5000);
+
+    await expectRefusal(await server.postPhoto({ bytes }), 413, 'progressive');
   });
 });
 

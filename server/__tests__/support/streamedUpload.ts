@@ -1,13 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-
-export const MULTIPART_HEADERS = {
-  'Content-Type': 'multipart/form-data; boundary=test-boundary',
-};
-export const PART_HEADER =
-  '--test-boundary\r\nContent-Disposition: form-data; name="photo"; filename="photo.jpg"\r\n\r\n';
-const CLOSING_BOUNDARY = '\r\n--test-boundary--\r\n';
+import { CLOSING_BOUNDARY, MULTIPART_HEADERS, PART_HEADER } from './multipart';
 
 /** Starts a chunked upload, and resolves once the server has its headers. */
 export async function startStreamedUpload(url, headers = {}) {

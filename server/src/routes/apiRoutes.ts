@@ -17,7 +17,7 @@ interface ApiRoutesOptions {
   writer: PhotoWriter;
 }
 
-const UPLOAD_MEMORY_BYTES = 4 * MAX_FILE_BYTES;
+const UPLOAD_MEMORY_BYTES = 3 * MAX_FILE_BYTES;
 const RATE_LIMIT_CLIENT_COUNT = 20_000;
 
 /** The calls that the app makes. */

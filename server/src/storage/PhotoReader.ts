@@ -10,7 +10,7 @@ export interface Photo {
   height: number;
 }
 
-const IMAGE_CACHE_BYTES = 48 * 1024 * 1024;
+const IMAGE_CACHE_BYTES = 32 * 1024 * 1024;
 const IMAGE_CACHE_ENTRY_COUNT = 2_000;
 /** Bounds how long a deleted image, no longer served, stays in memory. */
 const IMAGE_CACHE_TTL_MS = 10 * 60 * 1000;

@@ -6,8 +6,8 @@ import { inspectJpeg } from './inspectJpeg';
 /** Leaves two threads of Node's pool free, for DNS and database logins. */
 const WORKER_COUNT = 2;
 export const MAX_JOB_COUNT = 48;
-/** A progressive JPEG is decoded whole, at up to 8 bytes a pixel. */
-const MAX_SHARED_PROGRESSIVE_PIXELS = 4_000_000;
+/** A job that needs more memory than this occupies every worker. */
+const MAX_SHARED_DECODE_BYTES = 20e6;
 
 /** Bounds the image work that runs and waits in this process. */
 export class ImageQueue {
@@ -20,12 +20,10 @@ export class ImageQueue {
     }
     this.jobCount += 1;
     try {
-      const { isProgressive, pixelCount } = await inspectJpeg(file);
-      const mustRunAlone =
-        isProgressive && pixelCount > MAX_SHARED_PROGRESSIVE_PIXELS;
+      const { decodeBytes } = await inspectJpeg(file);
       return await this.workers.runExclusive(
         () => createRenditions(file),
-        mustRunAlone ? WORKER_COUNT : 1,
+        decodeBytes > MAX_SHARED_DECODE_BYTES ? WORKER_COUNT : 1,
       );
     } finally {
       this.jobCount -= 1;

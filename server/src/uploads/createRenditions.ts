@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 import { throwCorruptJpegError } from './inspectJpeg';
 
 export interface Renditions {
@@ -21,35 +21,28 @@ const PREVIEW_PADDING_COLOR = '#172033';
 
 // No input is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
+// One thread per image, so that ImageQueue bounds the cores in use.
+sharp.concurrency(1);
 
-/**
- * Decodes once, to upright sRGB pixels, and encodes both images from those
- * pixels, so that no metadata of the upload can reach them.
- */
+/** Both images are upright sRGB. sharp writes no metadata unless asked to. */
 export async function createRenditions(jpeg: Buffer): Promise<Renditions> {
-  const { data, info } = await sharp(jpeg)
+  const { data: photo, info } = await sharp(jpeg)
     .autoOrient()
     .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .toColourspace('srgb')
-    .raw()
+    // A progressive JPEG shows the whole door early on a weak connection.
+    .jpeg({ quality: PHOTO_QUALITY, progressive: true })
     .toBuffer({ resolveWithObject: true })
     .catch(throwCorruptJpegError);
-  const { width, height, channels } = info;
-  const raw = { width, height, channels };
-
-  // A progressive JPEG shows the whole door early on a weak connection.
-  const photo = await sharp(data, { raw })
-    .jpeg({ quality: PHOTO_QUALITY, progressive: true })
-    .toBuffer();
-  const preview = await encodePreview(sharp(data, { raw }));
-  return { photo, preview, width, height };
+  const preview = await createPreview(photo);
+  return { photo, preview, width: info.width, height: info.height };
 }
 
-async function encodePreview(image: Sharp): Promise<Buffer> {
-  const paddedImage = image.resize(PREVIEW_WIDTH, PREVIEW_HEIGHT, {
+async function createPreview(photo: Buffer): Promise<Buffer> {
+  const paddedImage = sharp(photo).resize(PREVIEW_WIDTH, PREVIEW_HEIGHT, {
     fit: 'contain',
     background: PREVIEW_PADDING_COLOR,
   });

@@ -1,0 +1,8 @@
+#!/bin/sh
+# Starts the production server. exec lets SIGTERM reach Node.
+cd "$(dirname "$0")" || exit 1
+
+# By default glibc keeps freed image buffers, and V8 sizes its young generation
+# by the machine's memory. Together they add about 200 MB under load.
+export MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072
+exec node --max-semi-space-size=4 --import tsx src/main.ts
