@@ -4,7 +4,7 @@ export function createDatabaseSetupError(url: string, cause: unknown): Error {
   const { message, code } = cause as NodeJS.ErrnoException;
   return new Error(
     `Could not use PostgreSQL at ${maskPassword(url)} (${message || code}).\n` +
-      'Set DATABASE_URL to the address of a running server: postgres://user:password@host:5432/Database',
+      'Set DATABASE_URL to the address of a running server: postgres://user:password@host:5432/database',
   );
 }
 
