@@ -6,7 +6,7 @@ interface DevServerOptions {
   databaseUrl: string;
   photoServerPort: number;
   previewPort: number;
-  /** Serves a minified build without development checks, for benchmarks. */
+  /** Serves a bundled production build, which loads faster in tests and benchmarks. */
   isProduction?: boolean;
 }
 

@@ -101,6 +101,29 @@ button {
   background: #fff;
 }
 
+/* Redraws react-native-web's switch (track, thumb, input) in the shape of the iOS one. */
+.phone div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  & > :first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  & > :nth-child(2) {
+    inset-inline: 2px auto;
+    top: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    inset-inline-start: 22px;
+  }
+}
+
 .viewfinder {
   position: absolute;
   width: 100%;

@@ -77,7 +77,7 @@ export const ar: Strings = {
       mapUrl: 'رابط الخريطة',
     },
     placeholders: {
-      label: 'المنزل، المكتب، بيت الأهل…',
+      label: 'المنزل أو المكتب أو بيت الأهل',
       unitNumber: 'الرقم المكتوب على بابك',
       streetLine: 'اسم المبنى أو الشارع',
       area: 'الحي أو المدينة',

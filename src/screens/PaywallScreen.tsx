@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DoorCards } from '../components/paywall/DoorCards';
 import { LegalFooter } from '../components/paywall/LegalFooter';
 import { PlanPicker } from '../components/paywall/PlanPicker';
+import { PlanPlaceholder } from '../components/paywall/PlanPlaceholder';
 import { AppText } from '../components/shared/AppText';
 import { Banner } from '../components/shared/Banner';
 import { Button } from '../components/shared/Button';
-import { Card } from '../components/shared/Card';
 import { Screen } from '../components/shared/Screen';
 import { ScrollContent } from '../components/shared/ScrollContent';
 import type { ProductId } from '../domain/models';
@@ -18,10 +18,8 @@ import { useAppSelector } from '../hooks/useStore';
 import { useStrings } from '../localization';
 import type { ScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/metrics';
-import { useColors } from '../styles/theme';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
-  const colors = useColors();
   const { common, paywall } = useStrings();
   const { plans, loadPlans } = usePlans();
   const { notice, isPurchasing, isRestoring, purchasePlan, restorePurchases } =
@@ -47,10 +45,44 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     }
   }, [isFocused, isPro]);
 
-  const isUnavailable = plans?.length === 0;
+  const footer = (
+    <>
+      {notice && (
+        <Banner
+          icon={notice === 'pending' ? 'time' : 'alert-circle'}
+          {...paywall.notices[notice]}
+        />
+      )}
+      {plans?.length === 0 ? (
+        <Button label={common.tryAgain} onPress={loadPlans} />
+      ) : (
+        <Button
+          label={paywall.subscribe}
+          isBusy={isPurchasing}
+          isDisabled={!plan || isRestoring}
+          onPress={() => plan && purchasePlan(plan.productId)}
+        />
+      )}
+      <View style={styles.secondaryActions}>
+        <Button
+          variant="plain"
+          label={paywall.restore}
+          isBusy={isRestoring}
+          isDisabled={isPurchasing}
+          onPress={restorePurchases}
+        />
+        <Button
+          variant="plain"
+          label={paywall.notNow}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+    </>
+  );
+
   return (
     <Screen>
-      <ScrollContent>
+      <ScrollContent footer={footer}>
         <DoorCards />
         <View style={styles.heading}>
           <AppText role="heading" variant="title" isCentered>
@@ -60,58 +92,22 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
             {paywall.body}
           </AppText>
         </View>
-        {plans === null && (
-          <Card style={styles.loading}>
-            <ActivityIndicator aria-hidden color={colors.primary} />
-            <AppText color="secondaryText">{paywall.loading}</AppText>
-          </Card>
-        )}
-        {isUnavailable && <Banner {...paywall.notices.plansUnavailable} />}
-        {plans && plan && (
+        {plans && plan ? (
           <PlanPicker
             plans={plans}
             selectedId={plan.productId}
             isDisabled={isPurchasing}
             onSelect={setSelectedId}
           />
-        )}
-        {notice ? (
-          <Banner
-            icon={notice === 'pending' ? 'time' : 'alert-circle'}
-            {...paywall.notices[notice]}
-          />
         ) : (
+          <PlanPlaceholder isLoading={plans === null} />
+        )}
+        {plan && !notice && (
           <AppText variant="secondary" color="secondaryText" isCentered>
             {paywall.reassurance}
           </AppText>
         )}
-        <View style={styles.actions}>
-          {isUnavailable ? (
-            <Button label={common.tryAgain} onPress={loadPlans} />
-          ) : (
-            <Button
-              label={paywall.subscribe}
-              isBusy={isPurchasing}
-              isDisabled={!plan || isRestoring}
-              onPress={() => plan && purchasePlan(plan.productId)}
-            />
-          )}
-          <View style={styles.secondaryActions}>
-            <Button
-              variant="plain"
-              label={paywall.restore}
-              isBusy={isRestoring}
-              isDisabled={isPurchasing}
-              onPress={restorePurchases}
-            />
-            <Button
-              variant="plain"
-              label={paywall.notNow}
-              onPress={() => navigation.goBack()}
-            />
-          </View>
-          <LegalFooter plan={plan} />
-        </View>
+        <LegalFooter plan={plan} />
       </ScrollContent>
     </Screen>
   );
@@ -119,13 +115,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm, paddingHorizontal: spacing.sm },
-  loading: {
-    minHeight: 156,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-  },
-  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs },
   secondaryActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,8 @@ const fixedColors = {
   media: '#000000',
   onMedia: '#FFFFFF',
   mediaControl: '#2B2F36',
+  // The photo server pads a link's preview image with this color.
+  previewPadding: '#172033',
   scrim: 'rgba(17, 24, 39, 0.72)',
 };
 

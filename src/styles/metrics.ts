@@ -4,16 +4,16 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const cardShadow = { boxShadow: '0px 2px 8px rgba(17, 24, 39, 0.06)' };
 
-// Line heights follow the font, because Arabic needs taller lines than Latin.
+// Sizes and line heights scale with Dynamic Type.
 export const typography = {
-  largeTitle: { fontSize: 30, fontWeight: '700' },
-  title: { fontSize: 26, fontWeight: '700' },
-  header: { fontSize: 20, fontWeight: '700' },
-  cardTitle: { fontSize: 17, fontWeight: '600' },
-  body: { fontSize: 16 },
-  bodyStrong: { fontSize: 16, fontWeight: '600' },
-  secondary: { fontSize: 14 },
-  label: { fontSize: 14, fontWeight: '600' },
-  caption: { fontSize: 13 },
-  badge: { fontSize: 12, fontWeight: '600' },
+  largeTitle: { fontSize: 30, lineHeight: 40, fontWeight: '700' },
+  title: { fontSize: 26, lineHeight: 34, fontWeight: '700' },
+  header: { fontSize: 20, lineHeight: 27, fontWeight: '700' },
+  cardTitle: { fontSize: 17, lineHeight: 23, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  secondary: { fontSize: 14, lineHeight: 19 },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18 },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;

@@ -58,7 +58,11 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     bubble: { gap: spacing.sm, padding: spacing.md },
     // The server's preview image has this shape, and pads the photo in the same way.
-    photo: { aspectRatio: 1200 / 630, borderRadius: radius.control },
+    photo: {
+      aspectRatio: 1200 / 630,
+      borderRadius: radius.control,
+      backgroundColor: colors.previewPadding,
+    },
     lines: { gap: 3 },
     link: { color: colors.primary },
   }),

@@ -5,17 +5,15 @@ import type { Address } from '../../domain/models';
 import { useAppSelector } from '../../hooks/useStore';
 import { useStrings } from '../../localization';
 import { selectAddressPhotos } from '../../store/selectors';
-import { radius, spacing } from '../../styles/metrics';
+import { spacing } from '../../styles/metrics';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { IconButton } from '../shared/IconButton';
-import { IconTile } from '../shared/IconTile';
-import { PhotoImage } from '../shared/PhotoImage';
+
 import { Touchable } from '../shared/Touchable';
 import { DragHandle } from './DragHandle';
-
-const THUMBNAIL_SIZE = 72;
+import { Thumbnail } from './Thumbnail';
 
 interface AddressCardProps {
   address: Address;
@@ -41,7 +39,9 @@ export const AddressCard = memo(function AddressCardContent({
     shallowEqual,
   );
   const hasUnsharedPhoto = photos.some(photo => !photo.shortUrl);
-  const location = [streetLine, area].filter(Boolean).join(', ');
+  const location = [streetLine, area]
+    .filter(Boolean)
+    .join(common.listSeparator);
   const summary = [
     label,
     unitNumber,
@@ -66,13 +66,9 @@ export const AddressCard = memo(function AddressCardContent({
         onPress={() => onOpen(address)}
         style={styles.content}
       >
-        {photos[0] ? (
-          <PhotoImage localUri={photos[0].localUri} style={styles.thumbnail} />
-        ) : (
-          <IconTile name="home" size={THUMBNAIL_SIZE} />
-        )}
+        <Thumbnail localUri={photos[0]?.localUri} />
         <View style={styles.text}>
-          <AppText hasOwnDirection variant="cardTitle" numberOfLines={2}>
+          <AppText hasOwnDirection variant="cardTitle">
             {label}
           </AppText>
           <AppText hasOwnDirection>{unitNumber}</AppText>
@@ -81,7 +77,7 @@ export const AddressCard = memo(function AddressCardContent({
               hasOwnDirection
               variant="secondary"
               color="secondaryText"
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {location}
             </AppText>
@@ -130,11 +126,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    borderRadius: radius.control,
-  },
-  text: { flex: 1, gap: 1 },
+
+  text: { flex: 1 },
   badge: { paddingTop: spacing.xs },
 });

@@ -19,7 +19,7 @@ export function LegalFooter({ plan }: { plan: Plan | undefined }) {
     { label: paywall.privacyPolicy, url: photoServer.privacyPolicyUrl },
   ];
   return (
-    <View>
+    <View style={styles.footer}>
       {plan && (
         <AppText variant="caption" color="secondaryText" isCentered>
           {paywall.renewalTerms[plan.productId](plan.displayPrice)}{' '}
@@ -49,6 +49,7 @@ export function LegalFooter({ plan }: { plan: Plan | undefined }) {
 }
 
 const styles = StyleSheet.create({
+  footer: { flexGrow: 1, justifyContent: 'flex-end' },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

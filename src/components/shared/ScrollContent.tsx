@@ -9,6 +9,8 @@ import {
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { spacing } from '../../styles/metrics';
 
+const FIELD_MARGIN = spacing.xxl;
+
 /** A text field passes its container while it has focus, to be kept in view. */
 export const FocusedFieldContext = createContext<
   (field: ViewInstance | null) => void
@@ -33,9 +35,9 @@ export function ScrollContent({ footer, children }: ScrollContentProps) {
     field?.measureInWindow((_x, top, _width, height) =>
       viewportRef.current?.measureInWindow(
         (_viewportX, viewportTop, _viewportWidth, viewportHeight) => {
-          const hiddenAbove = viewportTop - (top - spacing.lg);
+          const hiddenAbove = viewportTop - (top - FIELD_MARGIN);
           const hiddenBelow =
-            top + height + spacing.lg - (viewportTop + viewportHeight);
+            top + height + FIELD_MARGIN - (viewportTop + viewportHeight);
           const distance =
             hiddenBelow > 0 ? hiddenBelow : Math.min(0, -hiddenAbove);
           if (distance !== 0) {
@@ -79,5 +81,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
 });

@@ -51,7 +51,9 @@ export function TextField({
       onLayout={() => isFocused && revealField(containerRef.current)}
     >
       <View aria-hidden style={styles.labels}>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
         {hint && (
           <AppText variant="caption" color="secondaryText">
             {hint}
@@ -95,8 +97,9 @@ const useStyles = createThemedStyles(colors =>
       justifyContent: 'space-between',
       columnGap: spacing.sm,
     },
+    label: { flexShrink: 1 },
     input: {
-      ...typography.body,
+      fontSize: typography.body.fontSize,
       minHeight: 46,
       paddingHorizontal: spacing.md,
       paddingVertical: 11,
