@@ -120,16 +120,16 @@ describe('the file', () => {
     upload.abort();
   });
 
-  test.each([false, true])(
-    'is accepted at exactly 50 megapixels (progressive: %s)',
-    async progressive => {
-      const bytes = await createQuadrantImage(10_000, 5_000)
-        .jpeg({ progressive, optimiseCoding: false })
-        .toBuffer();
+  test.each([
+    ['baseline', 10_000, 5_000],
+    ['progressive', 6_000, 5_000],
+  ])('is accepted as a %s JPEG of %ix%i', async (kind, width, height) => {
+    const bytes = await createQuadrantImage(width, height)
+      .jpeg({ progressive: kind === 'progressive' })
+      .toBuffer();
 
-      expect((await server.postPhoto({ bytes })).status).toBe(201);
-    },
-  );
+    expect((await server.postPhoto({ bytes })).status).toBe(201);
+  });
 
   test.each([
     [10_000, 5_001],
@@ -142,11 +142,11 @@ describe('the file', () => {
     await expectRefusal(response, 413, '50 megapixels');
   });
 
-  test('is refused if its progressive decoding would take over 150 MB', async () => {
+  test('is refused if its progressive decoding would take over 90 MB', async () => {
     const fullChroma = await createQuadrantImage(16, 16)
       .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
       .toBuffer();
-    const bytes = declareDimensions(fullChroma, PROGRESSIVE_MARKER, 6000, 5000);
+    const bytes = declareDimensions(fullChroma, PROGRESSIVE_MARKER, 4000, 4000);
 
     await expectRefusal(await server.postPhoto({ bytes }), 413, 'progressive');
   });

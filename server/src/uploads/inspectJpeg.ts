@@ -2,8 +2,8 @@ import sharp, { type Metadata } from 'sharp';
 import { HttpError } from '../HttpError';
 
 const MAX_MEGAPIXELS = 50;
-/** Admits a progressive JPEG of 50 megapixels with the usual 4:2:0 sampling. */
-const MAX_DECODE_MEGABYTES = 150;
+/** Keeps the process under 400 MB, and admits 30 megapixels at 4:2:0. */
+const MAX_DECODE_MEGABYTES = 90;
 const BYTES_PER_COEFFICIENT = 2;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
