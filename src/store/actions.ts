@@ -1,9 +1,4 @@
 import { createAction } from '@reduxjs/toolkit';
 
-// Events that more than one slice or listener handles.
-export const appLaunched = createAction('app/launched');
-export const appForegrounded = createAction('app/foregrounded');
+/** Handled by both the address book and the settings, in one write. */
 export const allDataDeleted = createAction('app/allDataDeleted');
-export const networkStatusChanged = createAction<{ isOnline: boolean }>(
-  'app/networkStatusChanged',
-);

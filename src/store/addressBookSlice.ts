@@ -1,12 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
-import {
-  allDataDeleted,
-  appForegrounded,
-  appLaunched,
-  networkStatusChanged,
-} from './actions';
+import { allDataDeleted } from './actions';
 import { addressReducers, removeAllAddresses } from './addressReducers';
-import { queueReducers, resetUploads, resumeQueues } from './queueReducers';
+import { queueReducers } from './queueReducers';
 import type { AddressBook } from './storedState';
 
 const initialState: AddressBook = {
@@ -20,19 +15,7 @@ export const addressBookSlice = createSlice({
   name: 'addressBook',
   initialState,
   reducers: { ...addressReducers, ...queueReducers },
-  extraReducers: builder =>
-    builder
-      .addCase(allDataDeleted, removeAllAddresses)
-      .addCase(appLaunched, state => {
-        resetUploads(state, 'uploading');
-        resumeQueues(state);
-      })
-      .addCase(appForegrounded, resumeQueues)
-      .addCase(networkStatusChanged, (state, { payload }) => {
-        if (payload.isOnline) {
-          resumeQueues(state);
-        }
-      }),
+  extraReducers: builder => builder.addCase(allDataDeleted, removeAllAddresses),
 });
 
 export const {
@@ -41,6 +24,8 @@ export const {
   addressSaved,
   deletionFailed,
   deletionSucceeded,
+  interruptedUploadsReset,
+  queuesResumed,
   uploadFailed,
   uploadPostponed,
   uploadRetryRequested,

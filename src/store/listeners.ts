@@ -1,18 +1,12 @@
-import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services';
-import { appForegrounded, appLaunched } from './actions';
+
 import type { AppThunkDispatch } from './createStore';
 import { removeUnreferencedFiles } from './photoFileThunks';
 import type { RootState } from './rootReducer';
-import { snapshotRetryRequested, snapshotWriteFinished } from './runtimeSlice';
+import { snapshotRequested, snapshotWriteFinished } from './runtimeSlice';
 import { selectPhotos } from './selectors';
 import { hasSnapshotInputChanged, serializeSnapshot } from './snapshot';
-
-const isSnapshotRequest = isAnyOf(
-  appLaunched,
-  appForegrounded,
-  snapshotRetryRequested,
-);
 
 /** Keeps the keyboard's snapshot and the photo directory in step with the store. */
 export function createFileListeners({ keyboard }: Services) {
@@ -21,7 +15,7 @@ export function createFileListeners({ keyboard }: Services) {
 
   listeners.startListening({
     predicate: (action, state, previousState) =>
-      isSnapshotRequest(action) ||
+      snapshotRequested.match(action) ||
       hasSnapshotInputChanged(state, previousState),
     effect(_action, { dispatch, getState }) {
       // One write at a time, so that an older snapshot cannot land last.

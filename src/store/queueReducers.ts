@@ -110,17 +110,21 @@ export const queueReducers = {
       deletion.nextAttemptAt = toTimestamp(time + delay);
     }
   },
+
+  /** Makes pending uploads and all deletions due. A failed upload keeps its deadline. */
+  queuesResumed(state: AddressBook) {
+    resetUploads(state, 'pending');
+    for (const deletion of state.pendingDeletions) {
+      deletion.nextAttemptAt = null;
+    }
+  },
+
+  interruptedUploadsReset(state: AddressBook) {
+    resetUploads(state, 'uploading');
+  },
 };
 
-/** Makes pending uploads and all deletions due. A failed upload keeps its deadline. */
-export function resumeQueues(state: AddressBook): void {
-  resetUploads(state, 'pending');
-  for (const deletion of state.pendingDeletions) {
-    deletion.nextAttemptAt = null;
-  }
-}
-
-export function resetUploads(
+function resetUploads(
   state: AddressBook,
   uploadState: 'pending' | 'uploading',
 ): void {

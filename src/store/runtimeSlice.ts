@@ -1,12 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { networkStatusChanged } from './actions';
 
 /** State that is not stored. The queues wait for the first network status. */
 export const runtimeSlice = createSlice({
   name: 'runtime',
   initialState: { isOnline: false, isSnapshotStale: false },
   reducers: {
-    snapshotRetryRequested() {},
+    networkStatusChanged(
+      state,
+      { payload }: PayloadAction<{ isOnline: boolean }>,
+    ) {
+      state.isOnline = payload.isOnline;
+    },
+    /** Changes no state. The snapshot's listener handles it. */
+    snapshotRequested() {},
     snapshotWriteFinished(
       state,
       { payload }: PayloadAction<{ isWritten: boolean }>,
@@ -14,11 +20,10 @@ export const runtimeSlice = createSlice({
       state.isSnapshotStale = !payload.isWritten;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(networkStatusChanged, (state, { payload }) => {
-      state.isOnline = payload.isOnline;
-    }),
 });
 
-export const { snapshotRetryRequested, snapshotWriteFinished } =
-  runtimeSlice.actions;
+export const {
+  networkStatusChanged,
+  snapshotRequested,
+  snapshotWriteFinished,
+} = runtimeSlice.actions;

@@ -1,11 +1,11 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../services';
-import { appForegrounded, appLaunched, networkStatusChanged } from './actions';
+import { interruptedUploadsReset, queuesResumed } from './addressBookSlice';
 import type { AppStore } from './createStore';
 import { deletionQueue } from './deletionQueue';
 import { startJobQueue } from './jobQueue';
 import { tryPersist } from './persistence';
 import { removeOrphanedFiles } from './photoFileThunks';
+import { networkStatusChanged, snapshotRequested } from './runtimeSlice';
 import { refreshEntitlement, refreshKeyboardStatus } from './statusThunks';
 import { uploadQueue } from './uploadQueue';
 
@@ -20,8 +20,16 @@ export function startBackgroundTasks(
   const { dispatch } = store;
   let keyboardRecheckTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function handleActivation(event: UnknownAction): void {
-    tryPersist(() => dispatch(event));
+  function handleNetworkStatus(isOnline: boolean): void {
+    dispatch(networkStatusChanged({ isOnline }));
+    if (isOnline) {
+      tryPersist(() => dispatch(queuesResumed()));
+    }
+  }
+
+  function handleActivation(): void {
+    dispatch(snapshotRequested());
+    tryPersist(() => dispatch(queuesResumed()));
     dispatch(refreshEntitlement());
     dispatch(refreshKeyboardStatus());
     clearTimeout(keyboardRecheckTimer);
@@ -31,15 +39,14 @@ export function startBackgroundTasks(
     );
   }
 
-  handleActivation(appLaunched());
+  tryPersist(() => dispatch(interruptedUploadsReset()));
+  handleActivation();
   dispatch(removeOrphanedFiles());
 
   const stopFunctions = [
-    system.onForeground(() => handleActivation(appForegrounded())),
+    system.onForeground(handleActivation),
     billing.onEntitlementChange(() => dispatch(refreshEntitlement())),
-    network.onStatusChange(isOnline =>
-      tryPersist(() => dispatch(networkStatusChanged({ isOnline }))),
-    ),
+    network.onStatusChange(handleNetworkStatus),
     startJobQueue(store, uploadQueue),
     startJobQueue(store, deletionQueue),
     () => clearTimeout(keyboardRecheckTimer),

@@ -1,6 +1,6 @@
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useStrings } from '../../localization';
-import { snapshotRetryRequested } from '../../store/runtimeSlice';
+import { snapshotRequested } from '../../store/runtimeSlice';
 import { selectDelayedDeletionCount } from '../../store/selectors';
 import { Banner } from './Banner';
 
@@ -18,7 +18,7 @@ export function SyncBanners() {
         <Banner
           title={notices.staleSnapshotTitle}
           body={notices.staleSnapshotBody}
-          onPress={() => dispatch(snapshotRetryRequested())}
+          onPress={() => dispatch(snapshotRequested())}
         />
       )}
       {deletionCount > 0 && (
