@@ -14,6 +14,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: 'e2e/*.spec.ts' },
+    { name: 'bench', testMatch: 'bench/app/screens.ts' },
     {
       name: 'screenshots',
       testMatch: 'e2e/screenshots.ts',

@@ -21,7 +21,7 @@ export function PhoneFrame({ label, children }: PhoneFrameProps) {
     >
       {children}
       <div aria-hidden className="status-bar" style={{ height: topInset }}>
-        <span>9:41</span>
+        <span className="clock" />
         <span>
           <Ionicons name="cellular" size={15} color="white" />{' '}
           <Ionicons name="wifi" size={15} color="white" />{' '}

@@ -10,11 +10,14 @@ export const gallery: GalleryService = {
     const input = document.createElement('input');
     input.type = 'file';
     input.accept = 'image/*';
+    input.hidden = true;
+    document.body.append(input);
     await new Promise(resolve => {
       input.onchange = resolve;
       input.oncancel = resolve;
       input.click();
     });
+    input.remove();
     const file = input.files?.[0];
     return file
       ? { status: 'picked', uri: URL.createObjectURL(file) }

@@ -94,6 +94,10 @@ button {
   font-weight: 600;
 }
 
+.clock::before {
+  content: '9:41';
+}
+
 .home-indicator {
   inset: auto 33% 8px;
   height: 5px;

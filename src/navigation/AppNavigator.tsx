@@ -36,6 +36,8 @@ export function AppNavigator() {
   return (
     <NavigationContainer theme={theme} direction={direction}>
       <Stack.Navigator
+        // Otherwise react-native-screens takes the status bar's style over from StatusBar.
+        detachInactiveScreens={false}
         screenOptions={{
           title: strings.common.appName,
           headerShown: false,

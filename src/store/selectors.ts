@@ -22,10 +22,9 @@ export const selectAddressById = (state: RootState, id: string) =>
 const selectPhotosByAddressId = createSelector([selectPhotos], photos => {
   const groups = new Map<string, DoorPhoto[]>();
   for (const photo of photos) {
-    groups.set(photo.addressId, [
-      ...(groups.get(photo.addressId) ?? []),
-      photo,
-    ]);
+    const group = groups.get(photo.addressId) ?? [];
+    group.push(photo);
+    groups.set(photo.addressId, group);
   }
   return groups;
 });
