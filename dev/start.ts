@@ -6,6 +6,7 @@ async function main(): Promise<void> {
     databaseUrl: await prepareDevDatabase(),
     photoServerPort: Number(process.env.PORT || 3000),
     previewPort: Number(process.env.PREVIEW_PORT || 5173),
+    variables: process.env,
   });
   console.log(`Preview:      ${servers.previewUrl}`);
   console.log(`Photo server: ${servers.photoServerUrl}`);

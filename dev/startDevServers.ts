@@ -8,6 +8,8 @@ interface DevServerOptions {
   previewPort: number;
   /** Serves a bundled production build, which loads faster in tests and benchmarks. */
   isProduction?: boolean;
+  /** Further server settings, such as HOST and PUBLIC_URL. */
+  variables?: Record<string, string | undefined>;
 }
 
 /** Starts the real photo server and the browser preview. */
@@ -16,10 +18,11 @@ export async function startDevServers({
   photoServerPort,
   previewPort,
   isProduction = false,
+  variables,
 }: DevServerOptions) {
   const config = readConfig({
     PUBLIC_URL: `http://localhost:${photoServerPort}`,
-    ...process.env,
+    ...variables,
     DATABASE_URL: databaseUrl,
     PORT: String(photoServerPort),
   });
