@@ -1,7 +1,7 @@
 /** null answers normally; a number answers with that status and stores nothing. */
-export type PhotoServerFailure = null | 'unreachable' | 'lostResponse' | number;
+type PhotoServerFailure = null | 'unreachable' | 'lostResponse' | number;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   /** Names are lowercase. */

@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import { beforeAll, expect, test } from '@jest/globals';
 import {
   findCaptures,
   listFiles,

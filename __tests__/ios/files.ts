@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
 
-export const rootDirectory = path.join(__dirname, '../..');
+const rootDirectory = path.join(__dirname, '../..');
 export const targetNames = ['Doorkey', 'DoorkeyKeyboard'];
 
 /** Resolves a path that is relative to ios/. */

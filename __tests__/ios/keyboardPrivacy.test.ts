@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { findCaptures, readPlist, readSwiftSources } from './files';
 
 const sources = ['DoorkeyKeyboard', 'Shared/Sources/KeyboardCore']

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { describe, expect, test } from '@jest/globals';
 import sharp from 'sharp';
 import {
   findCaptures,

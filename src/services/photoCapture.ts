@@ -22,7 +22,7 @@ export interface ResizerService {
   ): Promise<string>;
 }
 
-export type GalleryResult =
+type GalleryResult =
   | { status: 'picked'; uri: string }
   | { status: 'cancelled' | 'denied' | 'failed' };
 

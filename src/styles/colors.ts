@@ -41,7 +41,7 @@ export const darkColors: Colors = {
   background: '#0B1220',
   card: '#172033',
   input: '#0F172A',
-  panel: '#14274D',
+  panel: '#1C3468',
   separator: '#2A3550',
   inactive: '#33456B',
   keyboard: '#0B1220',

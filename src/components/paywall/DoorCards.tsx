@@ -1,12 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useLocale } from '../../localization';
 import { cardShadow, radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { DoorIllustration } from '../shared/DoorIllustration';
 
+const MIN_SCREEN_HEIGHT = 640;
+
+/** Left out on a short screen or with large text, where the plans need the room. */
 export function DoorCards() {
   const styles = useStyles();
   const { direction } = useLocale();
+  const { height } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_SCREEN_HEIGHT) {
+    return null;
+  }
   return (
     <View aria-hidden style={[styles.row, styles[direction]]}>
       <View style={[styles.card, styles.left]}>

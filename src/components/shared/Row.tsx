@@ -58,7 +58,9 @@ export function ActionRow({
     >
       <IconTile name={icon} color={isDestructive ? 'danger' : iconColor} />
       <View style={[styles.text, styles.labelAndValue]}>
-        <AppText color={isDestructive ? 'danger' : 'text'}>{label}</AppText>
+        <AppText color={isDestructive ? 'danger' : 'text'} style={styles.label}>
+          {label}
+        </AppText>
         {value && <AppText color={valueColor}>{value}</AppText>}
       </View>
       {!isDestructive && (
@@ -110,6 +112,7 @@ const styles = StyleSheet.create({
   },
   infoRow: { alignItems: 'flex-start', paddingVertical: spacing.md },
   text: { flex: 1, alignSelf: 'center', gap: 2 },
+  label: { flexShrink: 1 },
   labelAndValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',
