@@ -37,6 +37,9 @@ test.each([
   `Location:${MAP_URL}`,
   `الموقع:${MAP_URL}،`,
   `<${MAP_URL}>`,
+  `${MAP_URL}📍`,
+  `${MAP_URL}،شكرا`,
+  `${MAP_URL}https://maps.app.goo.gl/Other`,
   `“${MAP_URL}”`,
   `[Gate](${MAP_URL})`,
   `\u00A0${MAP_URL}\u200B`,
@@ -57,12 +60,34 @@ test.each([
   'https://user:secret@maps.google.com/?q=1,2',
   'user@maps.google.com/?q=1,2',
   'https://other.example/?next=https://maps.google.com/?q=1,2',
+  'https://other.example/https://maps.google.com/?q=1,2',
   'https://www.openstreetmap.org/copyright',
   'https://what3words.com/about',
   'https://plus.codes/learn',
   'https://www.makani.ae/',
 ])('rejects %j', text => {
   expect(parseMapLink(text)).toBeNull();
+});
+
+test.each([
+  [
+    'https://maps.google.com/?q=25.5123, 54.4123',
+    'https://maps.google.com/?q=25.5123,54.4123',
+  ],
+  [
+    'https://maps.google.com/?q=25.5123,54.4123📍',
+    'https://maps.google.com/?q=25.5123,54.4123',
+  ],
+  [
+    'https://maps.apple.com/?q=Test Gate 2&ll=25.5,54.4 thanks',
+    'https://maps.apple.com/?q=Test%20Gate%202&ll=25.5,54.4',
+  ],
+  [
+    `https://www.google.com/maps/place/25°30'44.4"N+54°24'44.4"E/@25.5,54.4,17z`,
+    "https://www.google.com/maps/place/25%C2%B030'44.4%22N+54%C2%B024'44.4%22E/@25.5,54.4,17z",
+  ],
+])('keeps the whole location of %s', (text, expected) => {
+  expect(parseMapLink(text)).toBe(expected);
 });
 
 test('a parsed link parses to itself', () => {

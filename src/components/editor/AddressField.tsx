@@ -25,6 +25,8 @@ const INPUT_PROPS: Record<FieldName, TextInputProps> = {
     autoCapitalize: 'none',
     autoCorrect: false,
     clearButtonMode: 'while-editing',
+    // A paste then replaces the old link, which would otherwise stay first.
+    selectTextOnFocus: true,
   },
 };
 
