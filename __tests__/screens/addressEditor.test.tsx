@@ -7,6 +7,7 @@ import {
 } from '../../test/records';
 import {
   answerDialog,
+  findAncestor,
   getButton,
   pressButton,
   queryButton,
@@ -189,4 +190,14 @@ test('typing renders no card', async () => {
   await typeText('Note', 'Ring');
 
   expect(services.photoFiles.getDisplayUri).not.toHaveBeenCalled();
+});
+
+test("VoiceOver's back gesture asks before discarding changes", async () => {
+  const phone = await renderFilledEditor();
+  await fireEvent(
+    findAncestor(getButton('Save'), 'onAccessibilityEscape'),
+    'accessibilityEscape',
+  );
+
+  expect(phone.dialog.title).toBe('Discard your changes?');
 });

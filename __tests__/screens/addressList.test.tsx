@@ -12,6 +12,7 @@ import {
 } from '../../test/records';
 import { createTestPhone } from '../support/createTestPhone';
 import {
+  findAncestor,
   getButton,
   pressButton,
   renderApp,
@@ -24,7 +25,7 @@ const getLabels = phone => phone.getKeys().map(key => key.label);
 
 async function dragFirstRow(distance, finalState) {
   for (const handle of screen.getAllByRole('button', { name: /^Reorder/ })) {
-    await fireEvent(handle, 'layout', {
+    await fireEvent(findAncestor(handle, 'onLayout'), 'layout', {
       nativeEvent: { layout: { y: 0, height: ROW_HEIGHT } },
     });
   }

@@ -166,3 +166,21 @@ test('a lapse during editing leads through the paywall back to the draft', async
 
   expect(phone.getKeys().map(key => key.label)).toEqual(['Home', 'Office']);
 });
+
+test('a purchase that could not be stored points to Restore', async () => {
+  const phone = await renderPaywall();
+  phone.isStorageFull = true;
+  await pressButton('Subscribe');
+
+  expect(screen.getByText('Purchased, but not active yet')).toBeOnTheScreen();
+});
+
+test('"+" does not wait for a store that never answers', async () => {
+  const { services } = await renderApp({ addresses: [createAddress()] });
+  jest
+    .spyOn(services.billing, 'getEntitlement')
+    .mockReturnValue(new Promise(() => {}));
+  await pressButton('New address');
+
+  expect(getButton('Subscribe')).toBeOnTheScreen();
+});

@@ -178,3 +178,14 @@ test('a link from a retry in the editor is kept by the next Save', async () => {
     `Home: Villa 12\nDoor: ${phone.server.getShortUrls()}`,
   );
 });
+
+test('an empty slot offers the camera and the gallery', async () => {
+  const phone = await renderPhotos();
+  await pressButton('Empty slot 3');
+
+  expect(phone.dialog.actions.map(action => action.label)).toEqual([
+    'Take photo',
+    'Choose from gallery',
+    'Cancel',
+  ]);
+});

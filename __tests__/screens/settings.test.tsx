@@ -128,3 +128,12 @@ test('a banner counts the waiting photos until the server confirms', async () =>
   await runAndSettle(() => phone.setOnline(true));
   expect(screen.queryByText(/still waiting/)).toBeNull();
 });
+
+test('a switch has the label property that iOS reads', async () => {
+  await renderSettings();
+
+  expect(screen.getByRole('switch', { name: 'Include note' })).toHaveProp(
+    'accessibilityLabel',
+    'Include note',
+  );
+});

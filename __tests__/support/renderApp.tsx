@@ -39,6 +39,12 @@ export const renderApp = options => renderOnPhone(createTestPhone(options));
 export const getButton = name => screen.getByRole('button', { name });
 export const queryButton = name => screen.queryByRole('button', { name });
 
+export function findAncestor(element, propName) {
+  return element.props[propName]
+    ? element
+    : findAncestor(element.parent, propName);
+}
+
 export async function pressButton(name) {
   await userEvent.press(getButton(name));
   await runAndSettle();

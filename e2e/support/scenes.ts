@@ -252,6 +252,7 @@ export const SCENES: Record<string, Scene> = {
   'paywall-purchasing': createPaywallScene('hangOnPurchase', 'subscribe'),
   'paywall-pending': createPaywallScene('pending', 'subscribe'),
   'paywall-failed': createPaywallScene('fail', 'subscribe'),
+  'paywall-restore-failed': createPaywallScene('fail', 'restore'),
   'paywall-nothing-to-restore': createPaywallScene('succeed', 'restore'),
 
   settings: { ...createSettingsScene('yearly'), isMain: true },

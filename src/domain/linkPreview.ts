@@ -1,6 +1,6 @@
 import { LinkifyIt } from 'linkify-it';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isLink: boolean;
 }

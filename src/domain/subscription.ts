@@ -2,7 +2,7 @@ import type { Entitlement } from './models';
 
 const FREE_ADDRESS_COUNT = 1;
 
-export type PlanStatus = 'free' | 'active' | 'expired';
+type PlanStatus = 'free' | 'active' | 'expired';
 
 /**
  * Only the store ends a subscription. `expiresAt` is not compared with the clock,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ProductId } from '../domain/models';
 import { refreshEntitlement } from '../store/statusThunks';
 import { useExclusiveTask } from './useExclusiveTask';
@@ -6,7 +6,11 @@ import { useServices } from './useServices';
 import { useAppDispatch, useAppStore } from './useStore';
 
 type PurchaseNotice =
-  'pending' | 'purchaseFailed' | 'nothingToRestore' | 'restoreFailed';
+  | 'pending'
+  | 'notActivated'
+  | 'purchaseFailed'
+  | 'nothingToRestore'
+  | 'restoreFailed';
 
 /** Success has no result here: it shows as `isPro` in the store. */
 export function usePurchase() {
@@ -16,6 +20,10 @@ export function usePurchase() {
   const purchaseTask = useExclusiveTask();
   const restoreTask = useExclusiveTask();
   const [notice, setNotice] = useState<PurchaseNotice | null>(null);
+
+  useEffect(() => {
+    dispatch(refreshEntitlement());
+  }, [dispatch]);
 
   const getIsPro = () => store.getState().entitlement.isPro;
 
@@ -27,7 +35,9 @@ export function usePurchase() {
         setNotice('purchaseFailed');
       } else if (result !== 'cancelled') {
         await dispatch(refreshEntitlement());
-        setNotice(getIsPro() ? null : 'pending');
+        if (!getIsPro()) {
+          setNotice(result === 'pending' ? 'pending' : 'notActivated');
+        }
       }
     });
   }

@@ -103,6 +103,7 @@ export const ar: Strings = {
     empty: 'تظهر رسالتك هنا أثناء الكتابة.',
     photoLabel: 'معاينة الرابط',
     unsharedPhotos: count => `${countPhotos(count)} بانتظار المشاركة`,
+    appliesToAll: 'يسري هذا الخيار فورًا على كل عناوينك.',
     mapLinkFirst:
       'تعرض المحادثات معاينة للرابط الأول فقط، لذا يرى السائق الخريطة بدلًا من الباب.',
     textLinkFirst:
@@ -112,6 +113,7 @@ export const ar: Strings = {
     title: 'صور الباب',
     add: 'إضافة صورة',
     hint: 'حتى 3 صور. صورة بابك تساعد السائق في الوصول إليه.',
+    emptySlot: position => `الخانة الفارغة ${position}`,
     preparing: 'جارٍ تجهيز الصورة',
     take: 'التقاط صورة',
     choose: 'اختيار من المعرض',
@@ -226,6 +228,10 @@ export const ar: Strings = {
       pending: {
         title: 'بانتظار الموافقة',
         body: 'يبدأ Doorkey Pro فور تأكيد الشراء.',
+      },
+      notActivated: {
+        title: 'تم الشراء، ولم يُفعَّل بعد',
+        body: 'انقر «استعادة» للإكمال. لن يُخصم المبلغ مرة أخرى.',
       },
       purchaseFailed: {
         title: 'لم تكتمل عملية الشراء',

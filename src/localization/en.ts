@@ -93,6 +93,7 @@ export const en = {
     empty: 'Your message appears here as you type.',
     photoLabel: 'Link preview',
     unsharedPhotos: (count: number) => `${countPhotos(count)} not yet shared`,
+    appliesToAll: 'This switch applies to all your addresses at once.',
     mapLinkFirst:
       'Chats preview only the first link, so your driver sees the map instead of the door.',
     textLinkFirst:
@@ -102,6 +103,7 @@ export const en = {
     title: 'Door photos',
     add: 'Add photo',
     hint: 'Up to 3. A photo of your door helps the driver find it.',
+    emptySlot: (position: number) => `Empty slot ${position}`,
     preparing: 'Preparing photo',
     take: 'Take photo',
     choose: 'Choose from gallery',
@@ -213,6 +215,10 @@ export const en = {
       pending: {
         title: 'Waiting for approval',
         body: 'Doorkey Pro starts as soon as the purchase is confirmed.',
+      },
+      notActivated: {
+        title: 'Purchased, but not active yet',
+        body: 'Tap Restore to finish. You won’t be charged again.',
       },
       purchaseFailed: {
         title: 'The purchase didn’t go through',

@@ -4,8 +4,8 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReduceMotion } from '../hooks/useReduceMotion';
 import { useAppSelector } from '../hooks/useStore';
 import { useLocale } from '../localization';
@@ -18,9 +18,35 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useColors, useIsDark } from '../styles/theme';
-import type { RouteParams } from './routes';
+import type { AppNavigation, RouteParams } from './routes';
 
 const Stack = createStackNavigator<RouteParams>();
+
+// The fade preset alone would replace the back swipe with a vertical one.
+const REDUCED_MOTION_OPTIONS = {
+  animation: 'fade',
+  gestureDirection: 'horizontal',
+} as const;
+
+/** Connects VoiceOver's back gesture, which the stack does not handle. */
+function renderScreenLayout({
+  navigation,
+  children,
+}: {
+  navigation: AppNavigation;
+  children: ReactNode;
+}) {
+  return (
+    <View
+      style={styles.card}
+      onAccessibilityEscape={() =>
+        navigation.canGoBack() && navigation.goBack()
+      }
+    >
+      {children}
+    </View>
+  );
+}
 
 export function AppNavigator() {
   const { direction, strings } = useLocale();
@@ -38,11 +64,12 @@ export function AppNavigator() {
       <Stack.Navigator
         // Otherwise react-native-screens takes the status bar's style over from StatusBar.
         detachInactiveScreens={false}
+        screenLayout={renderScreenLayout}
         screenOptions={{
           title: strings.common.appName,
           headerShown: false,
           cardStyle: styles.card,
-          ...(reduceMotion && { animation: 'fade' }),
+          ...(reduceMotion && REDUCED_MOTION_OPTIONS),
         }}
       >
         {isOnboarded ? (

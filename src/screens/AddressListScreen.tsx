@@ -26,6 +26,8 @@ import {
 import { refreshEntitlement } from '../store/statusThunks';
 import { spacing } from '../styles/metrics';
 
+const ENTITLEMENT_TIMEOUT_MS = 200;
+
 export function AddressListScreen({ navigation }: ScreenProps<'AddressList'>) {
   const { system } = useServices();
   const store = useAppStore();
@@ -41,7 +43,16 @@ export function AddressListScreen({ navigation }: ScreenProps<'AddressList'>) {
 
   async function addAddress() {
     if (addressCount > 0) {
-      await store.dispatch(refreshEntitlement());
+      // A slow store must not hold up the tap: the paywall and Save check again.
+      await Promise.race([
+        store.dispatch(refreshEntitlement()),
+        new Promise<void>(resolve =>
+          setTimeout(resolve, ENTITLEMENT_TIMEOUT_MS),
+        ),
+      ]);
+    }
+    if (!navigation.isFocused()) {
+      return;
     }
     if (selectCanAddAddress(store.getState())) {
       navigation.navigate('AddressEditor', {});

@@ -33,7 +33,8 @@ export function CameraScreen({ navigation }: ScreenProps<'Camera'>) {
       <Screen isMedia>
         <ScreenHeader variant="media" title={camera.title} />
         <ActivityIndicator
-          aria-label={camera.starting}
+          accessible
+          accessibilityLabel={camera.starting}
           color={colors.onMedia}
           style={styles.spinner}
         />

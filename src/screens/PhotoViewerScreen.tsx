@@ -8,6 +8,8 @@ import type { ScreenProps } from '../navigation/routes';
 import { createThemedStyles } from '../styles/theme';
 
 const MAX_ZOOM_SCALE = 4;
+// A right-to-left ScrollView is mirrored with a transform, which zooming would replace.
+const ZOOMABLE_STYLE = { direction: 'ltr' } as const;
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
   const styles = useStyles();
@@ -17,6 +19,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
     <Screen isMedia>
       <ScreenHeader variant="media" title={title} />
       <ScrollView
+        style={ZOOMABLE_STYLE}
         maximumZoomScale={MAX_ZOOM_SCALE}
         contentContainerStyle={[styles.content, bottomPadding]}
       >

@@ -21,7 +21,7 @@ export const settingsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    // These two values are not preferences: deleting data leaves both true.
+    // These two values are not preferences, so they are kept.
     builder.addCase(
       allDataDeleted,
       ({ onboardingDone, keyboardDetectedActive }) => ({

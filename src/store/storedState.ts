@@ -33,7 +33,7 @@ export type AddressBook = v.InferOutput<typeof addressBookSchema>;
 export type StoredState = v.InferOutput<typeof storedStateSchema>;
 export type LoadError = 'unreadable' | 'newerVersion';
 /** `state` is undefined on the first launch. */
-export type LoadResult = { state?: StoredState } | { error: LoadError };
+type LoadResult = { state?: StoredState } | { error: LoadError };
 
 export function loadStoredState(storage: StorageService): LoadResult {
   try {

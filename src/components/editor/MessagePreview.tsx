@@ -70,9 +70,14 @@ export function MessagePreview({
           </AppText>
         )}
         {isOrderRelevant && (
-          <RowCard>
-            <MessageOptionRow option="photosBeforeMapLink" />
-          </RowCard>
+          <>
+            <RowCard>
+              <MessageOptionRow option="photosBeforeMapLink" />
+            </RowCard>
+            <AppText variant="caption" style={styles.explanation}>
+              {preview.appliesToAll}
+            </AppText>
+          </>
         )}
       </View>
     </Section>
@@ -87,6 +92,6 @@ const useStyles = createThemedStyles(colors =>
       borderRadius: radius.card,
       backgroundColor: colors.panel,
     },
-    explanation: { padding: spacing.xs },
+    explanation: { paddingHorizontal: spacing.xs },
   }),
 );

@@ -85,13 +85,24 @@ export function AddSlot({ isBusy, onPress }: AddSlotProps) {
   );
 }
 
-export function EmptySlot() {
+export function EmptySlot({
+  position,
+  isBusy,
+  onPress,
+}: AddSlotProps & { position: number }) {
+  const { photos } = useStrings();
   const styles = useStyles();
   return (
     <View style={styles.slot}>
-      <View style={styles.outline}>
+      <Touchable
+        aria-label={photos.emptySlot(position)}
+        accessibilityHint={photos.add}
+        disabled={isBusy}
+        onPress={onPress}
+        style={styles.outline}
+      >
         <Icon name="image-outline" size={26} color="inactive" />
-      </View>
+      </Touchable>
     </View>
   );
 }

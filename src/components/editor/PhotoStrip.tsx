@@ -56,7 +56,12 @@ export function PhotoStrip({ addressId, draft }: PhotoStripProps) {
           <AddSlot isBusy={draft.isImporting} onPress={showPhotoSources} />
         )}
         {Array.from({ length: freeSlotCount - 1 }, (_, index) => (
-          <EmptySlot key={index} />
+          <EmptySlot
+            key={index}
+            position={draft.photos.length + index + 2}
+            isBusy={draft.isImporting}
+            onPress={showPhotoSources}
+          />
         ))}
       </View>
       {draft.problem === 'unreadable' && (

@@ -34,11 +34,6 @@ export function PlanCard() {
     await dispatch(refreshEntitlement());
   }
 
-  async function showPaywall() {
-    await dispatch(refreshEntitlement());
-    navigation.navigate('Paywall', { onSuccess: 'goBack' });
-  }
-
   return (
     <RowCard>
       <InfoRow
@@ -49,7 +44,9 @@ export function PlanCard() {
         <ActionRow
           icon="star-outline"
           label={settings.upgrade}
-          onPress={showPaywall}
+          onPress={() =>
+            navigation.navigate('Paywall', { onSuccess: 'goBack' })
+          }
         />
       )}
       <ActionRow

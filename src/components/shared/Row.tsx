@@ -91,7 +91,8 @@ export function SwitchRow({
       </AppText>
       <View>
         <Switch
-          aria-label={label}
+          // Unlike View, Switch does not translate aria-label for VoiceOver.
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onChange}
           thumbColor={colors.onButton}
