@@ -16,7 +16,7 @@ const BOUNDARY_REPAIRS: [RegExp, (match: string) => string][] = [
   // Coordinates: "?q=25.2, 55.2"
   [/[=@/:]-?\d+\.\d+, -?\d+\.\d/g, match => match.replace(' ', '')],
   // A name before a further parameter: "?q=Marina Gate&ll="
-  [/=[^\s/=]*( [^\s/=&]+)+&\w+=/g, encodeSpaces],
+  [/[=][^\s/=]*( [^\s/=&]+)+&\w+=/g, encodeSpaces],
   // Seconds of arc: 17.3"N
   [/\d"(?=[NSEW])/g, match => match.replace('"', '%22')],
   // A second link directly after the first, unless it is a path or a parameter of it
