@@ -1,10 +1,5 @@
 // Jest loads CommonJS, so these ES modules are compiled with the source.
-const esModulePackages = [
-  'fast-check',
-  'marked',
-  'node-pg-migrate',
-  'pure-rand',
-];
+const esModulePackages = ['marked', 'node-pg-migrate'];
 
 module.exports = {
   displayName: 'server',
