@@ -1,4 +1,5 @@
 import type { Address, DoorPhoto, Settings } from '../src/domain/models';
+import { createNewPhoto } from '../src/store/addressReducers';
 import { rootReducer } from '../src/store/rootReducer';
 import {
   serializeStoredState,
@@ -8,7 +9,8 @@ import {
 export const TIMESTAMP = '2027-01-10T12:00:00.000Z';
 export const MAP_URL = 'https://maps.app.goo.gl/Zq7TestCode4Xw2Ab';
 
-export const DEFAULT_SETTINGS = rootReducer(undefined, { type: '' }).settings;
+const INITIAL_STATE = rootReducer(undefined, { type: '' });
+export const DEFAULT_SETTINGS = INITIAL_STATE.settings;
 
 export function createAddress(overrides: Partial<Address> = {}): Address {
   return {
@@ -46,19 +48,8 @@ export function createPendingPhoto(
   overrides: Partial<DoorPhoto> = {},
 ): DoorPhoto {
   return {
-    id,
-    addressId: 'home',
+    ...createNewPhoto('home', { id, localUri: `${id}.jpg` }),
     position: 0,
-    localUri: `${id}.jpg`,
-    remoteId: null,
-    shortUrl: null,
-    deleteToken: null,
-    idempotencyKey: null,
-    uploadState: 'pending',
-    uploadError: null,
-    retryCount: 0,
-    nextAttemptAt: null,
-    uploadedAt: null,
     ...overrides,
   };
 }
@@ -88,7 +79,7 @@ export interface Records {
 /** Returns what storage holds for a user who is past onboarding and has `records`. */
 export function serializeRecords(records: Records): string {
   const { addresses = [], photos = [], settings, entitlement } = records;
-  const defaults = rootReducer(undefined, { type: '' });
+
   return serializeStoredState({
     addressBook: {
       addresses: addresses.map((address, sortIndex) => ({
@@ -98,7 +89,7 @@ export function serializeRecords(records: Records): string {
       photos,
       pendingDeletions: [],
     },
-    entitlement: { ...defaults.entitlement, ...entitlement },
-    settings: { ...defaults.settings, onboardingDone: true, ...settings },
+    entitlement: { ...INITIAL_STATE.entitlement, ...entitlement },
+    settings: { ...DEFAULT_SETTINGS, onboardingDone: true, ...settings },
   });
 }

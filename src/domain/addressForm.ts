@@ -70,6 +70,6 @@ function validateMapLink(text: string): FieldError | null {
   return isTooLong('mapUrl', mapUrl) ? 'tooLong' : null;
 }
 
-function isTooLong(name: FieldName, text: string): boolean {
+export function isTooLong(name: FieldName, text: string): boolean {
   return countCharacters(text) > FIELD_RULES[name].maxLength;
 }

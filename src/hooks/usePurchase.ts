@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { ProductId } from '../domain/models';
+import { selectIsPro } from '../store/selectors';
 import { refreshEntitlement } from '../store/statusThunks';
 import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
@@ -25,7 +26,7 @@ export function usePurchase() {
     dispatch(refreshEntitlement());
   }, [dispatch]);
 
-  const getIsPro = () => store.getState().entitlement.isPro;
+  const getIsPro = () => selectIsPro(store.getState());
 
   function purchasePlan(productId: ProductId) {
     return purchaseTask.runTask(async () => {

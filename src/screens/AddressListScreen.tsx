@@ -21,6 +21,7 @@ import { addressMoved } from '../store/addressBookSlice';
 import {
   selectAddresses,
   selectCanAddAddress,
+  selectIsKeyboardActive,
   selectMessage,
 } from '../store/selectors';
 import { refreshEntitlement } from '../store/statusThunks';
@@ -37,9 +38,7 @@ export function AddressListScreen({ navigation }: ScreenProps<'AddressList'>) {
   const { showOpenError } = useDialogs();
   const addresses = useAppSelector(selectAddresses);
   const addressCount = addresses.length;
-  const isKeyboardActive = useAppSelector(
-    state => state.settings.keyboardDetectedActive,
-  );
+  const isKeyboardActive = useAppSelector(selectIsKeyboardActive);
 
   async function addAddress() {
     if (addressCount > 0) {

@@ -11,6 +11,7 @@ import { TextField } from '../components/shared/TextField';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { useStrings } from '../localization';
+import { selectIsKeyboardActive } from '../store/selectors';
 import { refreshKeyboardStatus } from '../store/statusThunks';
 import { radius, spacing } from '../styles/metrics';
 import { createThemedStyles } from '../styles/theme';
@@ -24,9 +25,7 @@ export function KeyboardSetupScreen() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const strings = useStrings().keyboardSetup;
-  const status = useAppSelector(state =>
-    state.settings.keyboardDetectedActive ? 'active' : 'inactive',
-  );
+  const status = useAppSelector(selectIsKeyboardActive) ? 'active' : 'inactive';
   useAnnouncement(strings[status]);
 
   return (

@@ -17,6 +17,7 @@ import { usePurchase } from '../hooks/usePurchase';
 import { useAppSelector } from '../hooks/useStore';
 import { useStrings } from '../localization';
 import type { ScreenProps } from '../navigation/routes';
+import { selectIsPro } from '../store/selectors';
 import { spacing } from '../styles/metrics';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
@@ -29,7 +30,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     plans?.find(({ productId }) => productId === selectedId) ?? plans?.[0];
 
   // A purchase, a restore and a later approval all end here.
-  const isPro = useAppSelector(state => state.entitlement.isPro);
+  const isPro = useAppSelector(selectIsPro);
   const isFocused = useIsFocused();
   const handleActivation = useEffectEvent(() => {
     announceText(paywall.activated);

@@ -16,15 +16,14 @@ import { useAppSelector } from '../hooks/useStore';
 import { useStrings } from '../localization';
 import type { ScreenProps } from '../navigation/routes';
 import { allDataDeleted } from '../store/actions';
+import { selectIsKeyboardActive } from '../store/selectors';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { photoServer, system } = useServices();
   const saveChange = useSaveChange();
   const { keyboardSetup, settings } = useStrings();
   const { confirmDestructiveAction, showMessage, showOpenError } = useDialogs();
-  const isKeyboardActive = useAppSelector(
-    state => state.settings.keyboardDetectedActive,
-  );
+  const isKeyboardActive = useAppSelector(selectIsKeyboardActive);
 
   function confirmDeletion() {
     confirmDestructiveAction({

@@ -81,7 +81,7 @@ function replacePhotos(
   );
   const savedPhotos = draftPhotos.map((draftPhoto, position) => ({
     ...(previousPhotos.find(({ id }) => id === draftPhoto.id) ??
-      createPendingPhoto(addressId, draftPhoto)),
+      createNewPhoto(addressId, draftPhoto)),
     position,
   }));
   const removedPhotos = previousPhotos.filter(
@@ -97,7 +97,7 @@ function replacePhotos(
   };
 }
 
-function createPendingPhoto(
+export function createNewPhoto(
   addressId: string,
   { id, localUri }: DraftPhoto,
 ): Omit<DoorPhoto, 'position'> {

@@ -11,6 +11,9 @@ export const selectAddresses = (state: RootState) =>
 export const selectPhotos = (state: RootState) => state.addressBook.photos;
 export const selectSettings = (state: RootState) => state.settings;
 export const selectEntitlement = (state: RootState) => state.entitlement;
+export const selectIsPro = (state: RootState) => state.entitlement.isPro;
+export const selectIsKeyboardActive = (state: RootState) =>
+  state.settings.keyboardDetectedActive;
 export const selectIsOnline = (state: RootState) => state.runtime.isOnline;
 
 export const selectCanAddAddress = (state: RootState) =>

@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 import {
   FIELD_NAMES,
   FIELD_RULES,
+  isTooLong,
   type AddressForm,
   type FieldError,
   type FieldName,
@@ -42,10 +43,9 @@ export function AddressField({ name }: { name: FieldName }) {
   const isCounterShown =
     length >= (name === 'driverNote' ? 1 : maxLength * COUNTER_THRESHOLD);
   const optionalHint = isRequired ? undefined : editor.optional;
-  const error =
-    length > maxLength
-      ? 'tooLong'
-      : (fieldState.error?.type as FieldError | undefined);
+  const error = isTooLong(name, field.value)
+    ? 'tooLong'
+    : (fieldState.error?.type as FieldError | undefined);
 
   return (
     <TextField
